@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const rootConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = rootConfig.transformer.getTransformOptions;
+// Without this, Metro ignores edits outside dev/.
+config.watchFolders = [rootConfig.projectRoot];
+
+module.exports = config;
