@@ -1,5 +1,5 @@
 import { normalizeDigits } from './decimal';
-import { splitWords } from './names';
+import { hasWords } from './names';
 
 export const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 /** The byte order mark, zero-width space and bidirectional controls that chat apps insert. */
@@ -11,8 +11,8 @@ const QUOTED_CELL = /(?:^|[,;\t]) ?"((?:[^"]|"")*)"(?= ?(?:$|[,;\t]))/g;
 
 /** A dash directly before a number is left in place, because it could be a sign. */
 const BULLET = /^(?:[•·▪◦‣●>|,;]\s*|[-–—]\s*(?=[^\s\d.,]))+/;
-/** "1. ", "1) ", "(1) " and "1.Alex", but not "1.5", and not "18." alone. */
-const NUMBERING = /^[#(]?\d{1,3}[.):](?:\s+(?=\S)|(?=[^\s\d]))/;
+/** "1. ", "1) ", "(1) ", "1.Alex" and keycap emoji, but not "1.5", and not "18." alone. */
+const NUMBERING = /^[#(]?\d{1,3}[.):](?:\s+(?=\S)|(?=[^\s\d]))|^(?:\d\ufe0f?\u20e3)+\s*/;
 
 export type ListLine = { lineNumber: number; text: string };
 
@@ -36,6 +36,5 @@ function normalizeLine(line: string): string {
 export function splitListLines(text: string): ListLine[] {
   return text
     .split(LINE_BREAK)
-    .map((line, index) => ({ lineNumber: index + 1, text: normalizeLine(line) }))
-    .filter((line) => splitWords(line.text).length > 0);
+    .flatMap((line, index) => (hasWords(line) ? [{ lineNumber: index + 1, text: normalizeLine(line) }] : []));
 }

@@ -23,6 +23,10 @@ export function splitWords(text: string): string[] {
     .filter((word) => word !== '');
 }
 
+export function hasWords(text: string): boolean {
+  return splitWords(text).length > 0;
+}
+
 /** Returns a search function that keeps the items whose text contains every word of the query. */
 export function createSearch<T>(items: readonly T[], getText: (item: T) => string): (query: string) => T[] {
   const searchKeys = items.map((item) => splitWords(getText(item)).join(''));

@@ -1,6 +1,6 @@
 import { MAX_PLAYER_NAME_LENGTH } from '../../constants/limits';
 import { INVALID_INDEX_MESSAGE, joinIndexText, parseHandicapIndex } from './handicap-index';
-import { splitWords } from './names';
+import { hasWords } from './names';
 import { matchTeeName } from './tee-names';
 
 export type ParsedPlayer = { name: string; handicapIndex: number; teeName: string | null };
@@ -19,14 +19,12 @@ const LEADING_COLUMN = /^#?(?:\d{1,3}|\d{1,2}[:.]\d{2})[\s,;|\-–—]+(?=[^\s\d
 const SIGN = /(?:(?:[+−]|\b(?:plus|minus)) ?\(?|[-–—])$/i;
 const INDEX_LABEL = /[\s,;|([](?:handicap index|handicap|index|hcp|hcap|h\.?i|whs|off)\.?$/i;
 const SEPARATOR_CHARACTERS = ' \t,;:|=([-–—';
-const STANDALONE_NUMBER = /(?:^|[\s,;|(+\-−])\d+(?:$|[\s,;|)]|[.:/]\d)|\d\.\d/;
+const STANDALONE_NUMBER = /\b\d+\b|\d\.\d/;
 const NUMBERED_PLACEHOLDER = /^(?:player|guest|golfer|visitor|member) #?\d+$/i;
+/** A cell such as "John 2", followed by a separate cell with a decimal index. */
+const NUMBERED_NAME_CELL = /^\D*[^\d\s,;] \d+[\t,;] ?[+\-−]?\d+\.\d$/;
 const HEADING =
   /^(?:team|group|match|pair|flight|game|round|hole|week|day|four-?ball|total|par|slope|players?|(?:first |1st )?tee(?:[ -](?:off|time))?(?: at)?|(?:mon|tues|wednes|thurs|fri|satur|sun)day)$/i;
-
-function hasWords(text: string): boolean {
-  return splitWords(text).length > 0;
-}
 
 function trimTrailingSeparators(text: string): string {
   let endIndex = text.length;
@@ -81,7 +79,8 @@ export function parsePlayerLine(line: string, teeNames: string[]): ParsedLine {
 
   const ambiguity = findAmbiguity(parts);
   if (ambiguity) return { message: ambiguity };
-  if (STANDALONE_NUMBER.test(name) && !NUMBERED_PLACEHOLDER.test(name)) {
+  const isNumberedName = NUMBERED_PLACEHOLDER.test(name) || NUMBERED_NAME_CELL.test(prefix + numberText);
+  if (STANDALONE_NUMBER.test(name) && !isNumberedName) {
     return { message: 'More than one number could be the index. Keep only the Handicap Index' };
   }
 
