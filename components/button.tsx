@@ -61,7 +61,7 @@ export function Button({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   box: {
     minHeight: SIZES.button,
     paddingHorizontal: SPACING.md,

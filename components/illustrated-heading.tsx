@@ -25,7 +25,7 @@ export function IllustratedHeading({ caption, title, message }: IllustratedHeadi
       <AppText variant="screenTitle" role="heading" align="center">
         {title}
       </AppText>
-      <AppText color="textSubtle" align="center">
+      <AppText color="textSubtle" align="center" style={styles.message}>
         {message}
       </AppText>
     </View>
@@ -34,5 +34,6 @@ export function IllustratedHeading({ caption, title, message }: IllustratedHeadi
 
 const styles = StyleSheet.create({
   heading: { gap: SPACING.sm },
+  message: { alignSelf: 'center', maxWidth: 310 },
   caption: { marginTop: SPACING.lg, marginBottom: -SPACING.xs },
 });

@@ -44,16 +44,11 @@ export function PlayerListActions({ mode }: { mode: Mode }): ReactElement {
           label="Paste a list"
           onPress={() => navigation.navigate('PasteList', { mode })}
         />
+        {hasPlayers && (
+          <Button variant="text" label="Clear" aria-label="Clear players" onPress={confirmClear} />
+        )}
       </View>
       <RecentPlayerChips />
-      {hasPlayers && (
-        <Button
-          variant="destructive"
-          label="Clear players"
-          onPress={confirmClear}
-          style={styles.clearButton}
-        />
-      )}
     </View>
   );
 }
@@ -66,5 +61,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.lg,
   },
-  clearButton: { alignSelf: 'center' },
 });

@@ -76,7 +76,7 @@ export function RecentPlayerChips(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.sm },
+  section: { gap: SPACING.xs },
   list: { marginHorizontal: -SPACING.lg },
   listContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

@@ -62,7 +62,7 @@ export function StrokeIndexSheet({
       <ScrollView contentContainerStyle={styles.content}>
         <HoleGrid entries={entries} selectedIndex={holeIndex} onSelect={setHoleIndex} />
         <View style={styles.statusLine}>
-          <AppText variant="overline">Hole {holeIndex + 1} is</AppText>
+          <AppText variant="overline">Hole {holeIndex + 1}</AppText>
           {findDuplicateEntries(entries).length > 0 ? (
             <ErrorText message={getEntriesError(entries)} />
           ) : (
@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   clearButton: { marginLeft: 'auto' },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -23,6 +23,7 @@ type CourseRowProps = { course: Course; onDelete: (course: Course) => Promise<bo
 export const CourseRow = memo(function CourseRow({ course, onDelete }: CourseRowProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation<RootNavigation>();
+  const [isSwiped, setIsSwiped] = useState(false);
 
   async function deleteOrClose(swipeable: SwipeableMethods): Promise<void> {
     const isDeleted = await onDelete(course);
@@ -32,6 +33,8 @@ export const CourseRow = memo(function CourseRow({ course, onDelete }: CourseRow
   return (
     <ReanimatedSwipeable
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       childrenContainerStyle={styles.row}
       renderRightActions={(_progress, _translation, swipeable) => (
         <Touchable
@@ -47,6 +50,7 @@ export const CourseRow = memo(function CourseRow({ course, onDelete }: CourseRow
     >
       <ListItem
         hasDivider
+        disabled={isSwiped}
         title={course.name}
         detail={describeCourseSize(course)}
         onPress={() => navigation.navigate('CourseEditor', { courseId: course.id })}

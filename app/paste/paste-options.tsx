@@ -28,7 +28,7 @@ export function PasteOptions({ list, mode }: { list: PastedList; mode: Mode }): 
 
   return (
     <>
-      {targetMode !== mode && <Notice message="This list names its own tees, so it will open in Mixed." />}
+      {targetMode !== mode && <Notice message="This list has its own tees, so it opens in Mixed." />}
       {hasOptions && (
         <RowGroup>
           {teeQuestions.map(({ teeName, candidates }) => {

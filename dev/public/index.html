@@ -21,6 +21,9 @@
       textarea {
         outline: none;
       }
+      ::selection {
+        background: #8f8b7e55;
+      }
     </style>
   </head>
   <body>
