@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
 import { MAX_FIELD_LENGTH } from '@/constants/limits';
 import { MAX_FONT_SCALE, SIZES, TYPOGRAPHY, type TextVariant } from '@/constants/theme';
@@ -19,8 +19,11 @@ export function AppTextInput({
   ...inputProps
 }: AppTextInputProps): ReactElement {
   const colors = useThemeColors();
+  // The placeholder is set in the body font, so that it cannot be mistaken for a typed value.
+  const showsPlaceholder = inputProps.value === '' && inputProps.placeholder !== undefined;
   // The line height is omitted, because it pushes single-line text off centre on iOS.
-  const { fontFamily, fontSize, letterSpacing }: TextStyle = TYPOGRAPHY[variant];
+  const { fontFamily, fontSize, letterSpacing }: TextStyle =
+    TYPOGRAPHY[showsPlaceholder ? 'bodyText' : variant];
 
   return (
     <TextInput
@@ -29,7 +32,8 @@ export function AppTextInput({
       maxLength={MAX_FIELD_LENGTH}
       maxFontSizeMultiplier={MAX_FONT_SCALE.body}
       placeholderTextColor={colors.textSubtle}
-      selectionColor={colors.outline}
+      // Android draws the selection opaque.
+      selectionColor={Platform.OS === 'ios' ? colors.primary : colors.illustrationFill}
       cursorColor={colors.primary}
       style={[styles.input, { color: colors.text, fontFamily, fontSize, letterSpacing }, style]}
       {...inputProps}

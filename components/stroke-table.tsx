@@ -27,12 +27,17 @@ function renderNumber(value: number, color: ColorName): ReactElement {
 }
 
 /** A dot for each stroke received, or a ring for each stroke given back. */
-function StrokeMarks({ strokeCount }: { strokeCount: number }): ReactElement[] {
+function StrokeMarks({ strokeCount }: { strokeCount: number }): ReactElement {
   const styles = useStyles();
   const kind = strokeCount > 0 ? 'dot' : 'ring';
-  return createIndexRange(Math.abs(strokeCount)).map((index) => (
-    <View key={index} testID={`stroke-${kind}`} style={[styles.mark, styles[kind]]} />
-  ));
+
+  return (
+    <View style={styles.marks}>
+      {createIndexRange(Math.abs(strokeCount)).map((index) => (
+        <View key={index} testID={`stroke-${kind}`} style={[styles.mark, styles[kind]]} />
+      ))}
+    </View>
+  );
 }
 
 type TableRowProps = { label: ReactNode; cells: ReactNode[]; isHeader?: boolean };
@@ -105,9 +110,11 @@ const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.xs, paddingRight: SPACING.xs },
   headerRow: { backgroundColor: colors.insetBackground },
   bodyRow: { borderTopWidth: 1, borderTopColor: colors.divider },
-  label: { width: 76, paddingLeft: SPACING.md },
-  cell: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2 },
+  label: { width: '23%', paddingLeft: SPACING.md },
+  cell: { flex: 1, alignItems: 'center' },
+  // Two marks a line, so that neighbouring holes stay distinct.
+  marks: { width: 17, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 1 },
   mark: { width: 7, height: 7, borderRadius: RADIUS.pill },
   dot: { backgroundColor: colors.primary },
-  ring: { width: 9, height: 9, borderWidth: 1.5, borderColor: colors.primary },
+  ring: { width: 8, height: 8, borderWidth: 1.5, borderColor: colors.primary },
 }));

@@ -52,13 +52,14 @@ export function TextField({
           {...inputProps}
         />
       </InputFrame>
-      <ErrorText message={errorMessage} />
+      <ErrorText message={errorMessage} style={styles.error} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
+  error: { marginRight: -SPACING.xs },
   leading: { justifyContent: 'center', marginLeft: SPACING.md, marginRight: -SPACING.xs },
   input: { flex: 1, paddingHorizontal: SPACING.md },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { COLORS, MAX_FONT_SCALE, type ColorTokens, type ThemeName } from '@/constants/theme';
 
 const MIN_REGULAR_WIDTH = 360;
+const MIN_REGULAR_HEIGHT = 700;
 const MIN_LARGE_FONT_SCALE = 1.3;
 
 export function useThemeName(): ThemeName {
@@ -32,13 +33,16 @@ export type LayoutMetrics = {
   isCompact: boolean;
   /** Text so large that any two-column row wraps. */
   hasLargeText: boolean;
+  /** Too short for a full-size illustration. */
+  isShort: boolean;
 };
 
 export function useLayoutMetrics(): LayoutMetrics {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   return {
     fontScale: Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE.body),
     isCompact: width / fontScale < MIN_REGULAR_WIDTH,
     hasLargeText: fontScale >= MIN_LARGE_FONT_SCALE,
+    isShort: height / fontScale < MIN_REGULAR_HEIGHT,
   };
 }

@@ -33,7 +33,6 @@ export async function launchApp(page, { data = {}, controls = {} } = {}) {
     if (localStorage.length === 0) storedEntries.forEach(([key, text]) => localStorage.setItem(key, text));
   }, entries);
   await page.goto('/');
-  await getControl(page, 'tab', 'Settings').waitFor();
 }
 
 export function getControl(page, role, name) {

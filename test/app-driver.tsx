@@ -102,5 +102,5 @@ export function getResultTexts(name) {
   const row = screen.getByRole('button', { name: new RegExp(`^${name} has`) });
   return within(row)
     .getAllByText(/./)
-    .map((text) => text.children.join(''));
+    .map((text) => text.children.join('').replace(/\s/g, ' '));
 }

@@ -6,17 +6,20 @@ import { AddCourseButtons } from '@/app/courses/add-course-buttons';
 import { AppText } from '@/components/app-text';
 import { IllustratedHeading } from '@/components/illustrated-heading';
 import { ScrollContent } from '@/components/screen';
+import { useLayoutMetrics } from '@/components/theme';
 import { SPACING } from '@/constants/theme';
 import { TRIAL_DAY_COUNT } from '@/lib/billing/access';
 
 /** Shown in place of the calculator while there are no courses. */
 export function FirstLaunch(): ReactElement {
+  const { isShort } = useLayoutMetrics();
   const { accessState } = useAccess();
 
   return (
     <ScrollContent>
       <View style={styles.content}>
         <IllustratedHeading
+          illustrationHeight={isShort ? 100 : 196}
           caption="Level Tee"
           title={'A fair game\nfrom any tee'}
           message="Add the course you’re playing to get everyone’s Playing Handicap."
@@ -34,5 +37,5 @@ export function FirstLaunch(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, paddingTop: SPACING.lg },
-  trialTerms: { marginTop: -SPACING.sm, marginHorizontal: '15%' },
+  trialTerms: { marginTop: -SPACING.sm, alignSelf: 'center', maxWidth: 256 },
 });

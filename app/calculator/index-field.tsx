@@ -34,6 +34,7 @@ export function IndexField({
   const { fontScale } = useLayoutMetrics();
   const { isPlus, magnitudeText } = splitIndexText(text);
   const handicapIndex = parseHandicapIndex(text);
+  const signedText = handicapIndex === null ? text : formatIndex(handicapIndex);
 
   function handleChangeText(typedText: string): void {
     const typed = splitIndexText(typedText);
@@ -58,7 +59,7 @@ export function IndexField({
         variant="inputValue"
         keyboardType="decimal-pad"
         selectTextOnFocus
-        value={isFocused || handicapIndex === null ? magnitudeText : formatIndex(handicapIndex)}
+        value={isFocused || magnitudeText === '' ? magnitudeText : signedText}
         onChangeText={handleChangeText}
         onFocus={() => onFocusChange(true)}
         onBlur={() => onFocusChange(false)}

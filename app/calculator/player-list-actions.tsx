@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppContext, useAppStore, useDraftActions } from '@/app/app-context';
 import type { RootNavigation } from '@/app/navigation/routes';
 import { Button } from '@/components/button';
+import { useLayoutMetrics } from '@/components/theme';
 import { SPACING } from '@/constants/theme';
 import { getSides, isBlankRow, isTeamFormat } from '@/lib/calculation/player-rows';
 import type { Mode } from '@/lib/data/schemas/draft';
@@ -14,6 +15,7 @@ import { RecentPlayerChips } from './recent-player-chips';
 
 export function PlayerListActions({ mode }: { mode: Mode }): ReactElement {
   const navigation = useNavigation<RootNavigation>();
+  const { isCompact } = useLayoutMetrics();
   const { services } = useAppContext();
   const { addSide, clearPlayers } = useDraftActions();
   const hasTeams = useAppStore('calculation', ({ draft }) => isTeamFormat(draft));
@@ -40,7 +42,7 @@ export function PlayerListActions({ mode }: { mode: Mode }): ReactElement {
         )}
         <Button
           variant="text"
-          icon="clipboard-outline"
+          icon={isCompact ? undefined : 'clipboard-outline'}
           label="Paste a list"
           onPress={() => navigation.navigate('PasteList', { mode })}
         />
@@ -59,6 +61,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: SPACING.lg,
+    columnGap: SPACING.md,
   },
 });

@@ -14,6 +14,7 @@ import { getTeamName } from '@/lib/text/labels';
 
 import { PlayerMenu } from './player-menu';
 import { PlayerRowEditor } from './player-row-editor';
+import { useWrappedRows } from './use-wrapped-rows';
 
 type PlayerListProps = { mode: Mode; header: ReactElement; footer: ReactElement };
 
@@ -30,6 +31,7 @@ export function PlayerList({ mode, header, footer }: PlayerListProps): ReactElem
   );
   const teamSize = useAppStore('calculation', ({ draft }) => FORMATS[draft.format].teamSize);
   const error = useAppStore('calculation', (state) => state.error);
+  const areRowsWrapped = useWrappedRows(mode);
   const [menuPlayerId, setMenuPlayerId] = useState<string | null>(null);
   const { listRef, scrollToIndex, handleScrollToIndexFailed } = useScrollToIndex<FlatList<string>>();
 
@@ -56,7 +58,13 @@ export function PlayerList({ mode, header, footer }: PlayerListProps): ReactElem
             {index === 0 && <AppText variant="secondaryText">Handicap Index</AppText>}
           </View>
         )}
-        <PlayerRowEditor playerId={playerId} rowIndex={index} mode={mode} onOpenMenu={setMenuPlayerId} />
+        <PlayerRowEditor
+          playerId={playerId}
+          rowIndex={index}
+          mode={mode}
+          isWrapped={areRowsWrapped}
+          onOpenMenu={setMenuPlayerId}
+        />
         {hasRoom && index === lastIndex && (
           <Button
             variant="text"

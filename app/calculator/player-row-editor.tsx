@@ -21,6 +21,7 @@ type PlayerRowEditorProps = {
   playerId: string;
   rowIndex: number;
   mode: Mode;
+  isWrapped: boolean;
   onOpenMenu: (playerId: string) => void;
 };
 
@@ -28,10 +29,11 @@ export const PlayerRowEditor = memo(function PlayerRowEditor({
   playerId,
   rowIndex,
   mode,
+  isWrapped,
   onOpenMenu,
 }: PlayerRowEditorProps): ReactElement | null {
   const styles = useStyles();
-  const { isCompact, hasLargeText } = useLayoutMetrics();
+  const { hasLargeText } = useLayoutMetrics();
   const { updatePlayer, setIndexText } = useDraftActions();
   const row = useAppStore('calculation', ({ draft }) => draft.players.find(({ id }) => id === playerId));
   const isRejected = useAppStore('calculation', ({ error }) => error?.playerId === playerId);
@@ -42,7 +44,7 @@ export const PlayerRowEditor = memo(function PlayerRowEditor({
   if (!row) return null;
 
   const label = `Player ${rowIndex + 1}`;
-  const isWrapped = mode === 'mixed' ? isCompact : hasLargeText;
+
   const hasIndex = !isBlankIndexText(row.handicapIndexText);
   const indexError =
     isRejected || (hasIndex && !isIndexFocused) ? getIndexError(row.handicapIndexText) : null;

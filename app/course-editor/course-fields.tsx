@@ -36,9 +36,7 @@ export function CourseFields({ ratingsYear }: { ratingsYear: number | undefined 
       <FormTextField name="name" caption="Course name" aria-label="Course name" autoCapitalize="words" />
       <OptionSelector label="Holes" options={HOLE_OPTIONS} value={holes} onChange={setHoles} />
       {holes === 9 && (
-        <AppText variant="secondaryText">
-          Enter the 9-hole Course Rating, Slope and Par, not the 18-hole figures.
-        </AppText>
+        <AppText variant="secondaryText">Enter the 9-hole Course Rating, Slope and Par.</AppText>
       )}
     </View>
   );

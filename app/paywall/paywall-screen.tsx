@@ -1,13 +1,14 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAccess } from '@/app/app-context';
+import { useAccess, useAppStore } from '@/app/app-context';
 import type { RootScreenProps } from '@/app/navigation/routes';
 import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { IllustratedHeading } from '@/components/illustrated-heading';
 import { ListItem } from '@/components/list-item';
 import { FullScreen, ScrollContent } from '@/components/screen';
+import { useLayoutMetrics } from '@/components/theme';
 import { SPACING } from '@/constants/theme';
 import { CACHED_UNLOCK_DAY_COUNT } from '@/lib/billing/access';
 
@@ -28,9 +29,16 @@ const BENEFITS = [
 
 export function PaywallScreen({ route, navigation }: RootScreenProps<'Paywall'>): ReactElement {
   const { resultsMode } = route.params;
+  const { isShort } = useLayoutMetrics();
+  const refreshStatus = useAppStore('entitlement', (state) => state.refreshStatus);
   const access = useAccess();
   const isUnlocked = access.accessState === 'unlocked';
   const isFormerBuyer = access.accessState === 'verificationExpired';
+
+  // Calculate has asked the store already; the trial chip and Settings have not.
+  useEffect(() => {
+    if (!resultsMode) refreshStatus();
+  }, [resultsMode, refreshStatus]);
 
   // Also covers an unlock that arrives from a status request, such as an approved pending purchase.
   useEffect(() => {
@@ -55,17 +63,25 @@ export function PaywallScreen({ route, navigation }: RootScreenProps<'Paywall'>)
         style={styles.closeButton}
       />
       <ScrollContent>
-        <IllustratedHeading
-          caption={describeAccess(access)}
-          {...(isFormerBuyer ? RECONNECT_HEADING : OFFER_HEADING)}
-        />
-        {!isFormerBuyer && (
-          <View style={styles.benefits}>
-            {BENEFITS.map((benefit) => (
-              <ListItem key={benefit.title} hasDivider leading={<Icon name="checkmark" />} {...benefit} />
-            ))}
-          </View>
-        )}
+        <View style={styles.content}>
+          <IllustratedHeading
+            illustrationHeight={isShort ? null : 170}
+            caption={describeAccess(access)}
+            {...(isFormerBuyer ? RECONNECT_HEADING : OFFER_HEADING)}
+          />
+          {!isFormerBuyer && (
+            <View style={styles.benefits}>
+              {BENEFITS.map((benefit, index) => (
+                <ListItem
+                  key={benefit.title}
+                  hasDivider={!isShort && index < BENEFITS.length - 1}
+                  leading={<Icon name="checkmark" />}
+                  {...benefit}
+                />
+              ))}
+            </View>
+          )}
+        </View>
       </ScrollContent>
       <PurchaseButtons isFormerBuyer={isFormerBuyer} />
     </FullScreen>
@@ -74,5 +90,6 @@ export function PaywallScreen({ route, navigation }: RootScreenProps<'Paywall'>)
 
 const styles = StyleSheet.create({
   closeButton: { alignSelf: 'flex-end', marginTop: SPACING.xs, marginRight: SPACING.sm },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
   benefits: { paddingHorizontal: SPACING.md },
 });

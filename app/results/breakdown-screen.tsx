@@ -20,13 +20,19 @@ import { BreakdownSteps } from './breakdown-steps';
 import { StrokeAllocation } from './stroke-allocation';
 import { useReport, useReturnToCalculator } from './use-report';
 
+const MAX_LARGE_TITLE_LENGTH = 12;
+
 function BreakdownHeading({ row, report }: { row: ReportRow; report: Report }): ReactElement {
   const { hasLargeText } = useLayoutMetrics();
 
   return (
     <View>
       <View style={[styles.line, styles.titleLine]}>
-        <AppText variant="screenTitle" role="heading" style={styles.name}>
+        <AppText
+          variant={row.name.length > MAX_LARGE_TITLE_LENGTH ? 'sectionHeading' : 'screenTitle'}
+          role="heading"
+          style={styles.name}
+        >
           {row.name}
         </AppText>
         <AppText variant="resultLarge" color="primary">
@@ -76,7 +82,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md },
   stackedLine: { flexDirection: 'column-reverse' },
   titleLine: { alignItems: 'flex-end' },
-  name: { flex: 1, marginBottom: SPACING.xs },
+  name: { flex: 1, minWidth: 0, marginBottom: SPACING.xs },
   context: { flexShrink: 1 },
   caption: { flexShrink: 0, marginTop: 2 },
 });

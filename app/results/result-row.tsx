@@ -15,7 +15,7 @@ import {
   describeTeamAdjustment,
   getRowAccessibilityLabel,
 } from '@/lib/results/row-text';
-import { joinParts } from '@/lib/text/labels';
+import { joinParts, joinUnbrokenParts } from '@/lib/text/labels';
 import { formatIndex } from '@/lib/text/numbers';
 
 import { ResultColumnLabels, ResultValues } from './result-values';
@@ -30,7 +30,7 @@ function PlayerSummary({ member, report }: { member: ReportMember; report: Repor
     <>
       <AppText variant="controlLabel">{member.name}</AppText>
       <AppText variant="secondaryText">
-        {joinParts([
+        {joinUnbrokenParts([
           `Index ${formatIndex(member.handicapIndex)}`,
           describeHalfIndex(member),
           describeCh(member, report),

@@ -6,7 +6,7 @@ import { createStylesHook } from '@/components/theme';
 import { RADIUS, SPACING } from '@/constants/theme';
 import type { Report } from '@/lib/results/report';
 import { describeFormula, listFormatParts, listMethods } from '@/lib/results/report-text';
-import { describeTee, joinParts } from '@/lib/text/labels';
+import { describeTee, joinParts, joinUnbrokenParts } from '@/lib/text/labels';
 
 // The card is drawn in parts, so that its rows can be the items of a virtualised list.
 
@@ -39,7 +39,9 @@ export function ResultsCardFooter({ report }: { report: Report }): ReactElement 
       <AppText variant="secondaryText">
         {joinParts([describeFormula(report), ...listMethods(report)])}
       </AppText>
-      <AppText variant="secondaryText">CH Course Handicap · PH Playing Handicap</AppText>
+      <AppText variant="secondaryText">
+        {joinUnbrokenParts(['CH Course Handicap', 'PH Playing Handicap'])}
+      </AppText>
     </View>
   );
 }

@@ -99,7 +99,7 @@ const useStyles = createStylesHook((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  text: { flex: 1, minWidth: 170 },
+  text: { flex: 1, minWidth: 150 },
   fields: {
     flexDirection: 'row',
     flexWrap: 'wrap',

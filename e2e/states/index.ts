@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { getText, launchApp, test } from '../fixtures';
+import { getControl, getText, launchApp, test } from '../fixtures';
 import { CALCULATOR_STATES } from './calculator';
 import { COURSE_STATES } from './courses';
 import { FAILURE_STATES } from './failures';
@@ -32,6 +32,7 @@ export function testEachState(checkState) {
       test(name, async ({ page }) => {
         await page.addInitScript(hideDevBar);
         await launchApp(page, { data, controls });
+        await getControl(page, 'tab', 'Settings').waitFor();
         for (const runStep of steps) await runStep(page);
         await expect(getText(page, expectedText)).toBeVisible();
         await page.waitForTimeout(ANIMATION_DURATION_MS);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FORMAT_IDS } from '@/lib/handicap';
 import { buildCourse, FOUR_BALL_MATCH, WHITE_TEE } from '@/test/builders';

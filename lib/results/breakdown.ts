@@ -29,10 +29,10 @@ function formatOperand(value: number, decimalCount?: number): string {
 }
 
 /** Says "just under" when `unrounded` prints as x.50 and still rounds down. */
-function describeRounding(unrounded: number, rounded: number): string {
+function describeRounding(unrounded: number, rounded: number, defaultText = 'To the nearest stroke'): string {
   return roundToHundredths(unrounded) === rounded + 0.5
     ? `It’s just under ${formatNumber(unrounded, 2)}, so it rounds down`
-    : 'To the nearest stroke';
+    : defaultText;
 }
 
 function buildCourseHandicapSteps(
@@ -61,7 +61,7 @@ function buildCourseHandicapSteps(
       value: formatNumber(steps.courseRatingMinusPar, 2),
     });
   }
-  const rounding = `${formatNumber(steps.unroundedCh, 2)}, rounded. ${describeRounding(steps.unroundedCh, ch)}`;
+  const rounding = describeRounding(steps.unroundedCh, ch, `${formatNumber(steps.unroundedCh, 2)}, rounded`);
   result.push({
     label: 'Course Handicap',
     detail: settings.roundCh ? rounding : 'Not rounded',

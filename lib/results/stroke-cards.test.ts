@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FORMAT_IDS } from '@/lib/handicap';
 import { buildTestReport, convertToReport, createInputArbitrary } from '@/test/calculations';

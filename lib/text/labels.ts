@@ -21,6 +21,14 @@ export function joinParts(parts: (string | false | null | undefined)[], separato
   return parts.filter(Boolean).join(separator);
 }
 
+/** Joins short parts such as "Par 72" with non-breaking spaces, so that a line wraps only between parts. */
+export function joinUnbrokenParts(parts: (string | false | null)[]): string {
+  return joinParts(
+    parts.map((part) => part && part.replace(/ /g, '\u00a0')),
+    '\u00a0· ',
+  );
+}
+
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
@@ -45,7 +53,7 @@ export function listTeeRatings(tee: Tee): string[] {
 }
 
 export function describeTee(tee: Tee): string {
-  return joinParts([CATEGORY_LABELS[tee.category], ...listTeeRatings(tee)]);
+  return joinUnbrokenParts([CATEGORY_LABELS[tee.category], ...listTeeRatings(tee)]);
 }
 
 /** The category always accompanies the name, because a tee named "Red" can hold a men's rating. */

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { fillField, getFieldValues, launchApp, pressButton, relaunchApp } from '../app-driver';
 import { buildStoredRound, MOOR_PARK } from '../builders';

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getSides, getSideSize, omitBlankRows } from '@/lib/calculation/player-rows';
 import { validateDraft } from '@/lib/calculation/validate-draft';
