@@ -1,7 +1,7 @@
 import { Fraunces_500Medium } from '@expo-google-fonts/fraunces/500Medium';
 import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { useFonts } from 'expo-font';
+import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -24,26 +24,26 @@ const FONTS = {
 
 SplashScreen.preventAutoHideAsync();
 
+// Starts before the first render. After a failure, text falls back to the system font.
+const fontLoading = loadAsync(FONTS).catch(() => {});
+
 export function App({ services }: { services: Services }): ReactElement {
-  const [areFontsLoaded, fontError] = useFonts(FONTS);
   const [stores, setStores] = useState<Stores | null>(null);
-  // After a font error, text falls back to the system font.
-  const isReady = stores !== null && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    openStores(services).then(setStores);
+    Promise.all([openStores(services), fontLoading]).then(([openedStores]) => setStores(openedStores));
   }, [services]);
 
   useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
+    if (stores) SplashScreen.hide();
+  }, [stores]);
 
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <StatusBar style="auto" />
-          {isReady && (
+          {stores && (
             <AppContext value={{ services, stores }}>
               <AppLayout />
             </AppContext>

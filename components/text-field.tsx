@@ -26,6 +26,7 @@ export function TextField({
   style,
   onFocus,
   onBlur,
+  selectTextOnFocus,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
@@ -41,6 +42,8 @@ export function TextField({
         {leading && <View style={styles.leading}>{leading}</View>}
         <AppTextInput
           style={[styles.input, style]}
+          // Off once focused, so that a late selection cannot replace the first typed digits.
+          selectTextOnFocus={selectTextOnFocus && !isFocused && inputProps.value !== ''}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -58,7 +58,8 @@ export function IndexField({
         aria-label={`${playerLabel} Handicap Index`}
         variant="inputValue"
         keyboardType="decimal-pad"
-        selectTextOnFocus
+        // Off once focused, so that a late selection cannot replace the first typed digits.
+        selectTextOnFocus={!isFocused && magnitudeText !== ''}
         value={isFocused || magnitudeText === '' ? magnitudeText : signedText}
         onChangeText={handleChangeText}
         onFocus={() => onFocusChange(true)}

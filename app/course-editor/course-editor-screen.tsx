@@ -1,6 +1,5 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState, type ReactElement } from 'react';
-import { FormProvider, useForm, useFormState, type Resolver } from 'react-hook-form';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
 
 import { useAppContext } from '@/app/app-context';
 import { useCourseActions } from '@/app/courses/use-course-actions';
@@ -13,20 +12,16 @@ import { getRatingsYear } from '@/lib/courses/builtin-courses';
 import {
   applyFormOutput,
   createBlankCourse,
-  createCourseFormSchema,
   getFormValues,
   type CourseFormOutput,
-  type CourseFormValues,
 } from '@/lib/courses/course-form';
 import { hasWrongHoleCount } from '@/lib/courses/stroke-index-entries';
 import { playLightHaptic } from '@/lib/haptics';
 import { formatTimestamp } from '@/lib/time';
 
 import { CourseFields } from './course-fields';
+import { resolveCourseForm } from './resolve-course-form';
 import { TeeList } from './tee-list';
-
-const resolveCourseForm: Resolver<CourseFormValues, unknown, CourseFormOutput> = (values, context, options) =>
-  valibotResolver(createCourseFormSchema(values))(values, context, options);
 
 export function CourseEditorScreen({ route, navigation }: RootScreenProps<'CourseEditor'>): ReactElement {
   const { courseId, initialName = '' } = route.params;

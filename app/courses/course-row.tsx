@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -23,25 +23,28 @@ type CourseRowProps = { course: Course; onDelete: (course: Course) => Promise<bo
 export const CourseRow = memo(function CourseRow({ course, onDelete }: CourseRowProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation<RootNavigation>();
-  const [isSwiped, setIsSwiped] = useState(false);
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [swipedCourseId, setSwipedCourseId] = useState<string | null>(null);
 
-  async function deleteOrClose(swipeable: SwipeableMethods): Promise<void> {
-    const isDeleted = await onDelete(course);
-    if (!isDeleted) swipeable.close();
+  // The list reuses this row for another course after a search or a deletion.
+  useEffect(() => {
+    if (swipedCourseId !== null && swipedCourseId !== course.id) swipeableRef.current?.close();
+  }, [swipedCourseId, course.id]);
+
+  function handleDelete(): void {
+    swipeableRef.current?.close();
+    onDelete(course);
   }
 
   return (
     <ReanimatedSwipeable
+      ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
+      onSwipeableOpenStartDrag={() => setSwipedCourseId(course.id)}
+      onSwipeableClose={() => setSwipedCourseId(null)}
       childrenContainerStyle={styles.row}
-      renderRightActions={(_progress, _translation, swipeable) => (
-        <Touchable
-          aria-label={`Delete ${course.name}`}
-          onPress={() => deleteOrClose(swipeable)}
-          style={styles.deleteButton}
-        >
+      renderRightActions={() => (
+        <Touchable aria-label={`Delete ${course.name}`} onPress={handleDelete} style={styles.deleteButton}>
           <AppText variant="controlLabel" color="onPrimary">
             Delete
           </AppText>
@@ -50,7 +53,7 @@ export const CourseRow = memo(function CourseRow({ course, onDelete }: CourseRow
     >
       <ListItem
         hasDivider
-        disabled={isSwiped}
+        disabled={swipedCourseId === course.id}
         title={course.name}
         detail={describeCourseSize(course)}
         onPress={() => navigation.navigate('CourseEditor', { courseId: course.id })}
@@ -59,8 +62,8 @@ export const CourseRow = memo(function CourseRow({ course, onDelete }: CourseRow
         trailing={
           <>
             <View style={styles.markers}>
-              {course.tees.map((tee) => (
-                <TeeMarker key={tee.id} teeName={tee.name} />
+              {course.tees.map((tee, index) => (
+                <TeeMarker key={index} teeName={tee.name} />
               ))}
             </View>
             <Chevron />

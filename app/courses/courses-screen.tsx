@@ -45,6 +45,9 @@ export function CoursesScreen(): ReactElement {
         {...LIST_PROPS}
         keyboardDismissMode="on-drag"
         data={searchCourses(query)}
+        // Keyed by index, so that a search reuses the swipeable rows, which are slow to mount.
+        keyExtractor={(_, index) => String(index)}
+        windowSize={2}
         renderItem={({ item }) => <CourseRow course={item} onDelete={confirmAndDeleteCourse} />}
         ListEmptyComponent={
           <EmptyState
