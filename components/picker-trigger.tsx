@@ -32,14 +32,8 @@ function renderItems(options: Option<string>[]): ReactElement[] {
 }
 
 /** iOS: a wheel in a bottom sheet. The value changes on Done, not as the wheel passes each item. */
-function WheelPicker({
-  label,
-  options,
-  value,
-  onChange,
-  style,
-  children,
-}: PlatformPickerProps): ReactElement {
+function WheelPicker(props: PlatformPickerProps): ReactElement {
+  const { label, options, value, onChange, style, children } = props;
   const styles = useStyles();
   const [wheelValue, setWheelValue] = useState<string | null>(null);
 
@@ -84,14 +78,8 @@ function WheelPicker({
 }
 
 /** Android: an invisible picker covers `children`, so that a tap opens the native dialog. */
-function DialogPicker({
-  label,
-  options,
-  value,
-  onChange,
-  style,
-  children,
-}: PlatformPickerProps): ReactElement {
+function DialogPicker(props: PlatformPickerProps): ReactElement {
+  const { label, options, value, onChange, style, children } = props;
   const styles = useStyles();
 
   return (

@@ -110,6 +110,10 @@ it.each([
   ['Player A\t12\t18.4', 'More than one number'],
   ['Player A 18. 4', 'More than one number'],
   ['Entry £20', 'No clear index'],
+  ['Winter League Week 4', 'not a player'],
+  ['Guest 1,5,Yellow', 'More than one number'],
+  ['Player A,Yellow,18.4', 'a name or a tee'],
+  ['18.4 Player A', 'the name, the index, then the tee'],
   [`${'A'.repeat(31)} 9`, 'over 30 characters'],
 ])('rejects %j with a message that contains %j', (line, cause) => {
   expect(parsePlayerList(line, TEE_NAMES)).toEqual({
