@@ -6,7 +6,13 @@ import { MAX_FONT_SCALE, TYPOGRAPHY, type ColorName, type TextVariant } from '@/
 import { useThemeColors } from './theme';
 
 const SUBTLE_VARIANTS: TextVariant[] = ['secondaryText', 'overline'];
-const DISPLAY_VARIANTS: TextVariant[] = ['resultLarge', 'resultValue', 'screenTitle', 'cardTitle'];
+const DISPLAY_VARIANTS: TextVariant[] = [
+  'resultLarge',
+  'resultValue',
+  'screenTitle',
+  'cardTitle',
+  'sectionHeading',
+];
 
 export type AppTextProps = TextProps & {
   variant?: TextVariant;

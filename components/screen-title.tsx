@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: SPACING.md,
     minHeight: SIZES.touchTarget,
   },
 });

@@ -109,9 +109,9 @@ const useStyles = createStylesHook((colors) => ({
   row: { gap: SPACING.xs, paddingVertical: 5, borderBottomWidth: 1, borderBottomColor: colors.divider },
   // The menu button's touch target extends into the page margin, so that its icon aligns with the edge.
   fields: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm, marginRight: -SPACING.md },
-  wrappedFields: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  wrappedFields: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   fill: { flex: 1 },
-  fullWidth: { minWidth: '100%', maxWidth: '100%' },
+  fullWidth: { minWidth: '100%', maxWidth: '100%', paddingRight: SPACING.md },
   teeColumn: { width: 100 },
   menuButton: { marginLeft: -SPACING.sm },
   indexNote: { marginRight: SPACING.xxl },

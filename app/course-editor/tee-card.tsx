@@ -28,7 +28,6 @@ const MOVE_ACTIONS = [
   { name: 'moveUp', label: 'Move up' },
   { name: 'moveDown', label: 'Move down' },
 ];
-const DRAG_DELAY_MS = 120;
 
 type TeeCardProps = {
   index: number;
@@ -64,8 +63,7 @@ export function TeeCard({
           label={`Reorder ${label}`}
           name="reorder-three-outline"
           color="textSubtle"
-          delayLongPress={DRAG_DELAY_MS}
-          onLongPress={onDragStart}
+          onPressIn={onDragStart}
           accessibilityActions={MOVE_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) => onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1)}
         />

@@ -10,12 +10,15 @@ import { ErrorText } from '@/components/error-text';
 import { SCROLL_PROPS } from '@/components/screen';
 import { useScrollToIndex } from '@/components/use-scroll-to-index';
 import { MAX_TEE_COUNT } from '@/constants/limits';
-import { SPACING } from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
 import { createBlankTee, type CourseFormValues, type TeeFormValues } from '@/lib/courses/course-form';
 
 import { TeeCard } from './tee-card';
 import { useCrossFieldValidation } from './use-cross-field-validation';
 import { useKeyboardAvoidance } from './use-keyboard-avoidance';
+
+/** The column of drag handles. Over the whole list, the drag gesture would compete with scrolling. */
+const DRAG_AREA = { left: 0, width: SPACING.lg + SIZES.touchTarget };
 
 function TeeListHeading({ teeCount, onAddTee }: { teeCount: number; onAddTee: () => void }): ReactElement {
   const hasWomensTee = useWatch({
@@ -73,6 +76,7 @@ export function TeeList({ header, footer }: { header: ReactNode; footer: ReactNo
       data={fields}
       keyExtractor={(tee) => tee.id}
       activationDistance={5}
+      dragHitSlop={DRAG_AREA}
       initialNumToRender={MAX_TEE_COUNT}
       onDragEnd={({ from, to }) => moveTee(from, to)}
       onScrollToIndexFailed={handleScrollToIndexFailed}

@@ -8,7 +8,7 @@ import { AppText } from '@/components/app-text';
 import { Chevron } from '@/components/icon';
 import { ListItem } from '@/components/list-item';
 import { TeeMarker } from '@/components/tee-marker';
-import { createStylesHook } from '@/components/theme';
+import { createStylesHook, useLayoutMetrics } from '@/components/theme';
 import { Touchable } from '@/components/touchable';
 import { SIZES, SPACING } from '@/constants/theme';
 import type { Course } from '@/lib/data/schemas/course';
@@ -22,6 +22,7 @@ type CourseRowProps = { course: Course; onDelete: (course: Course) => Promise<bo
 
 export const CourseRow = memo(function CourseRow({ course, onDelete }: CourseRowProps): ReactElement {
   const styles = useStyles();
+  const { hasLargeText } = useLayoutMetrics();
   const navigation = useNavigation<RootNavigation>();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [swipedCourseId, setSwipedCourseId] = useState<string | null>(null);
@@ -61,11 +62,13 @@ export const CourseRow = memo(function CourseRow({ course, onDelete }: CourseRow
         onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete(course)}
         trailing={
           <>
-            <View style={styles.markers}>
-              {course.tees.map((tee, index) => (
-                <TeeMarker key={index} teeName={tee.name} />
-              ))}
-            </View>
+            {!hasLargeText && (
+              <View style={styles.markers}>
+                {course.tees.map((tee, index) => (
+                  <TeeMarker key={index} teeName={tee.name} />
+                ))}
+              </View>
+            )}
             <Chevron />
           </>
         }
