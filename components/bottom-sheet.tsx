@@ -8,6 +8,9 @@ import { AppText } from './app-text';
 import { Button } from './button';
 import { createStylesHook } from './theme';
 
+/** For a scroll view in a sheet. By default it grows, which on a phone stretches the sheet to full height. */
+export const SHEET_SCROLL_STYLE = { flexGrow: 0 };
+
 type BottomSheetProps = {
   title: string;
   actionLabel: string;

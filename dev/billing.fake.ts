@@ -8,7 +8,7 @@ export const FAKE_OUTCOMES = [
   'unreachable',
   'noResponse',
 ] as const;
-export const FAKE_PRICE = '£3.99';
+const FAKE_PRICE = '£3.99';
 
 export type FakeStoreState = {
   /** `unreachable` and `noResponse` apply to every call; the others apply to a purchase. */

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
-import { BottomSheet } from '@/components/bottom-sheet';
+import { BottomSheet, SHEET_SCROLL_STYLE } from '@/components/bottom-sheet';
 import { ListItem } from '@/components/list-item';
 import { PickerField } from '@/components/picker-field';
 import { SwitchItem } from '@/components/switch-item';
@@ -36,7 +36,7 @@ export function ControlPanel({ onRelaunch, onClose }: ControlPanelProps): ReactE
 
   return (
     <BottomSheet title="Dev controls" actionLabel="Done" onDismiss={onClose}>
-      <ScrollView>
+      <ScrollView style={SHEET_SCROLL_STYLE}>
         <PickerField
           label="Store"
           options={OUTCOME_OPTIONS}

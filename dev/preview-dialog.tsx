@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 import { AppText } from '@/components/app-text';
-import { BottomSheet } from '@/components/bottom-sheet';
+import { BottomSheet, SHEET_SCROLL_STYLE } from '@/components/bottom-sheet';
 import { Button } from '@/components/button';
 import { SPACING } from '@/constants/theme';
 import type { Services } from '@/lib/services';
@@ -38,7 +38,7 @@ export function PreviewDialog(): ReactElement | null {
       actionLabel={dialog.cancelLabel ?? 'Cancel'}
       onDismiss={() => dialog.resolve(false)}
     >
-      <ScrollView tabIndex={0} contentContainerStyle={styles.message}>
+      <ScrollView style={SHEET_SCROLL_STYLE} tabIndex={0} contentContainerStyle={styles.message}>
         <AppText selectable>{dialog.message}</AppText>
       </ScrollView>
       {dialog.confirmLabel !== undefined && (

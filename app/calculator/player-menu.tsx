@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { useAppStore, useDraftActions } from '@/app/app-context';
-import { BottomSheet } from '@/components/bottom-sheet';
+import { BottomSheet, SHEET_SCROLL_STYLE } from '@/components/bottom-sheet';
 import { Icon, type IconProps } from '@/components/icon';
 import { ListItem } from '@/components/list-item';
 import { getSides, getSideSize, isTeamFormat, omitBlankRows } from '@/lib/calculation/player-rows';
@@ -69,6 +69,7 @@ export function PlayerMenu({
       onDismiss={onClose}
     >
       <FlatList
+        style={SHEET_SCROLL_STYLE}
         data={items}
         renderItem={({ item }) => (
           <ListItem

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { BottomSheet } from '@/components/bottom-sheet';
+import { BottomSheet, SHEET_SCROLL_STYLE } from '@/components/bottom-sheet';
 import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
 import { ErrorText } from '@/components/error-text';
@@ -59,7 +59,7 @@ export function StrokeIndexSheet({
 
   return (
     <BottomSheet title={joinParts(['Stroke index', tee.name.trim()])} actionLabel="Done" onDismiss={onClose}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView style={SHEET_SCROLL_STYLE} contentContainerStyle={styles.content}>
         <HoleGrid entries={entries} selectedIndex={holeIndex} onSelect={setHoleIndex} />
         <View style={styles.statusLine}>
           <AppText variant="overline">Hole {holeIndex + 1}</AppText>

@@ -23,13 +23,14 @@ import { useReport, useReturnToCalculator } from './use-report';
 const MAX_LARGE_TITLE_LENGTH = 12;
 
 function BreakdownHeading({ row, report }: { row: ReportRow; report: Report }): ReactElement {
-  const { hasLargeText } = useLayoutMetrics();
+  const { isCompact, hasLargeText } = useLayoutMetrics();
+  const longNameVariant = isCompact ? 'controlLabel' : 'sectionHeading';
 
   return (
     <View>
       <View style={[styles.line, styles.titleLine]}>
         <AppText
-          variant={row.name.length > MAX_LARGE_TITLE_LENGTH ? 'sectionHeading' : 'screenTitle'}
+          variant={row.name.length > MAX_LARGE_TITLE_LENGTH ? longNameVariant : 'screenTitle'}
           role="heading"
           style={styles.name}
         >

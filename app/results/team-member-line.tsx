@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   name: { flexGrow: 1000, flexShrink: 1 },
   details: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, columnGap: SPACING.sm },
   wrappedDetails: { flexWrap: 'wrap' },
-  column: { minWidth: 76, flexGrow: 1, flexShrink: 1 },
+  column: { minWidth: 76, marginRight: 'auto', flexShrink: 1 },
   chColumn: { minWidth: 64, flexShrink: 1 },
   adjustmentColumn: { minWidth: 42 },
 });

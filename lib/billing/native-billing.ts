@@ -2,7 +2,7 @@ import { requireOptionalNativeModule } from 'expo';
 
 import type { Billing, BillingResult } from './billing';
 
-export const UNLOCK_PRODUCT_ID = 'level_tee_unlock';
+const UNLOCK_PRODUCT_ID = 'level_tee_unlock';
 
 /** The contract of modules/store-billing. Every call rejects when the store is unreachable. */
 export type StoreBillingModule = {

@@ -3,7 +3,7 @@ import type { HoleCount } from '@/lib/handicap';
 /** A tee's stroke indexes while they are edited: in hole order, with null for a hole that has none yet. */
 export type StrokeIndexEntries = (number | null)[];
 
-export function countEntries(entries: StrokeIndexEntries): number {
+function countEntries(entries: StrokeIndexEntries): number {
   return entries.filter((entry) => entry !== null).length;
 }
 

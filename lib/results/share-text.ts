@@ -58,7 +58,7 @@ function buildStrokeSections({ rows, calculation }: Report): string[][] {
   return lines.length > 0 ? [['Where the strokes fall', ...lines]] : [];
 }
 
-/** Names the team and match methods only when either is not the default. */
+/** Names the team and match methods only if one of them differs from its default. */
 function buildFooter(report: Report): string[] {
   const { settings } = report;
   const hasDefaultMethods = settings.teamMethod === 'average' && settings.matchMethod === 'phDifference';

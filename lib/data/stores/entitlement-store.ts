@@ -7,7 +7,7 @@ import type { Entitlement } from '@/lib/data/schemas/entitlement';
 import type { Services } from '@/lib/services';
 import { formatTimestamp } from '@/lib/time';
 
-export const STATUS_TIMEOUT_MS = 3000;
+const STATUS_TIMEOUT_MS = 3000;
 /** Long enough for the store's own sign-in and payment sheets. A later answer is still applied. */
 export const TRANSACTION_TIMEOUT_MS = 120_000;
 
