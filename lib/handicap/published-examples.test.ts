@@ -1,4 +1,4 @@
-// Worked examples from the governing bodies. docs/calculation.md lists the pages.
+// Worked examples from the governing bodies, which docs/calculation.md credits.
 // Where a source gives only Course Handicaps, they are entered as indexes on a neutral tee.
 import { buildInput } from '@/test/calculations';
 
