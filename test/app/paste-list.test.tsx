@@ -5,6 +5,7 @@ import {
   getFieldValues,
   getResultTexts,
   launchApp,
+  openTab,
   pressButton,
   pressControl,
   selectOption,
@@ -150,4 +151,15 @@ it('keeps the text when leaving is not confirmed', async () => {
   await pressButton('Back');
 
   expect(getFieldValues('List of players')).toEqual(['Alex 18.4']);
+});
+
+it('keeps the results of a pasted list open across a tab change', async () => {
+  await pasteList('Alex 18.4');
+  await pressButton('Add 1 player');
+  await pressButton('Calculate');
+  await openTab('Settings');
+
+  await openTab('Single');
+
+  expect(getResultTexts('Alex')).toContain('21');
 });

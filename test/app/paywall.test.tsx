@@ -192,3 +192,14 @@ it('unlocks from Settings during the trial', async () => {
 
   expect(screen.getByText('Unlocked')).toBeOnTheScreen();
 });
+
+it('does not reopen the results on a later return to the tab', async () => {
+  await openPaywall();
+  await pressButton(/^Buy/);
+  await pressButton('Back');
+  await openTab('Settings');
+
+  await openTab('Single');
+
+  expect(queryResults()).toBeNull();
+});
