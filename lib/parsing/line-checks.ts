@@ -13,7 +13,8 @@ const PLACEHOLDER_NAME = /^(player|guest|golfer|visitor|member)( #?\d+)?$/i;
 /** A cell such as "John 2", then a tab, or a comma or semicolon and a number with a decimal point. */
 const NUMBERED_NAME_CELL = /^\D*[^\d\s,;] \d+(\t[+\-−]?[\d.,]+|[,;] ?[+\-−]?\d+\.\d)$/;
 
-function checkHeading({ name, numberText }: LineParts): string | null {
+function checkHeading({ name, numberText, suffix }: LineParts): string | null {
+  if (suffix.trimStart().startsWith('%')) return `Not a player: ${numberText}% is a percentage, not an index`;
   if (HEADING_PATTERNS.some((pattern) => pattern.test(name)))
     return 'This looks like a heading, not a player';
   const hasIndexShape = /^\d*([.,]\d)?$/.test(numberText);

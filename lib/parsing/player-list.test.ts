@@ -110,6 +110,8 @@ it.each([
   ['Player A\t12\t18.4', 'More than one number'],
   ['Player A 18. 4', 'More than one number'],
   ['Entry £20', 'No clear index'],
+  ['Allowance 50%', 'a percentage'],
+  ['Foursomes 50 %', 'a percentage'],
   ['Winter League Week 4', 'not a player'],
   ['Guest 1,5,Yellow', 'More than one number'],
   ['Player A,Yellow,18.4', 'a name or a tee'],
