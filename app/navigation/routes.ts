@@ -1,6 +1,7 @@
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { MethodSetting } from '@/app/settings/methods';
 import type { Mode } from '@/lib/data/schemas/draft';
 
 export type CalculatorStackParams = {
@@ -22,7 +23,7 @@ export type RootStackParams = {
   PasteList: { mode: Mode };
   /** With `resultsMode`, an unlock continues to the results of that calculator. */
   Paywall: { resultsMode?: Mode };
-  MethodChoice: { setting: 'teamMethod' | 'matchMethod' };
+  MethodChoice: { setting: MethodSetting };
   Allowances: undefined;
   RecentPlayers: undefined;
   ScratchHelp: undefined;
